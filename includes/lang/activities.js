@@ -1,0 +1,52 @@
+export default {
+    follow: {
+        en: 'Follow live',
+        de: 'Live verfolgen',
+        fr: 'Suivre en direct',
+        es: 'Seguir en directo',
+        tr: 'Canlı takip et',
+    },
+    stop: {
+        en: 'Stop following',
+        de: 'Nicht mehr verfolgen',
+        fr: 'Ne plus suivre',
+        es: 'Dejar de seguir',
+        tr: 'Takibi bırak',
+    },
+    following: { en: 'Following', de: 'Verfolgt', fr: 'Suivi', es: 'Siguiendo', tr: 'Takipte' },
+    updateLimit: {
+        en: 'Delays update while the app is open, and only now and then in the background.',
+        de: 'Verspätungen werden bei geöffneter App aktualisiert, im Hintergrund nur ab und zu.',
+        fr: 'Les retards sont actualisés quand l’app est ouverte, et seulement de temps en temps en arrière-plan.',
+        es: 'Los retrasos se actualizan con la app abierta, y solo de vez en cuando en segundo plano.',
+        tr: 'Gecikmeler uygulama açıkken, arka planda ise yalnızca ara sıra güncellenir.',
+    },
+    departureTime: {
+        en: 'departure at %{time}',
+        de: 'Abfahrt um %{time}',
+        fr: 'départ à %{time}',
+        es: 'salida a las %{time}',
+        tr: 'kalkış saati %{time}',
+    },
+    next: {
+        en: 'Next %{time}',
+        de: 'Danach %{time}',
+        fr: 'Suivant %{time}',
+        es: 'Siguiente %{time}',
+        tr: 'Sonraki %{time}',
+    },
+    lastUpdated: {
+        en: 'last updated %{time}',
+        de: 'letzter Stand %{time}',
+        fr: 'mis à jour à %{time}',
+        es: 'actualizado a las %{time}',
+        tr: 'son güncelleme %{time}',
+    },
+    wasDue: {
+        en: 'was due %{time}',
+        de: 'war für %{time} erwartet',
+        fr: 'était prévu à %{time}',
+        es: 'estaba previsto a las %{time}',
+        tr: 'beklenen saat %{time} idi',
+    },
+};

@@ -1,0 +1,66 @@
+// The keys are the codes of FeedError.
+export default {
+    network: {
+        en: 'VBB can’t be reached.',
+        de: 'Der VBB ist nicht erreichbar.',
+        fr: 'VBB est injoignable.',
+        es: 'No se puede conectar con VBB.',
+        tr: 'VBB’ye ulaşılamıyor.',
+    },
+    malformed: {
+        en: 'VBB sent data that can’t be read.',
+        de: 'Der VBB hat unlesbare Daten gesendet.',
+        fr: 'VBB a envoyé des données illisibles.',
+        es: 'VBB ha enviado datos ilegibles.',
+        tr: 'VBB okunamayan veriler gönderdi.',
+    },
+    accessDenied: {
+        en: 'VBB rejected this app’s access ID.',
+        de: 'Der VBB hat die Zugangs-ID dieser App abgelehnt.',
+        fr: 'VBB a refusé l’identifiant d’accès de cette app.',
+        es: 'VBB ha rechazado el ID de acceso de esta app.',
+        tr: 'VBB bu uygulamanın erişim kimliğini reddetti.',
+    },
+    quotaExceeded: {
+        en: 'VBB’s request quota is used up. Try again later.',
+        de: 'Das Abfragekontingent des VBB ist aufgebraucht. Versuch es später erneut.',
+        fr: 'Le quota de requêtes VBB est épuisé. Réessayez plus tard.',
+        es: 'Se ha agotado la cuota de consultas de VBB. Inténtalo más tarde.',
+        tr: 'VBB sorgu kotası doldu. Daha sonra tekrar deneyin.',
+    },
+    wrongBaseUrl: {
+        en: 'This app has the wrong address for VBB’s data.',
+        de: 'Diese App hat eine falsche Adresse für die VBB-Daten.',
+        fr: 'L’adresse des données VBB est incorrecte dans cette app.',
+        es: 'Esta app tiene una dirección incorrecta para los datos de VBB.',
+        tr: 'Bu uygulamadaki VBB veri adresi yanlış.',
+    },
+    notConfigured: {
+        en: 'This app is not configured: it was built without access to VBB’s data.',
+        de: 'Diese App ist nicht eingerichtet: Sie wurde ohne Zugang zu den VBB-Daten erstellt.',
+        fr: 'Cette app n’est pas configurée : elle n’a pas d’accès aux données VBB.',
+        es: 'Esta app no está configurada: no tiene acceso a los datos de VBB.',
+        tr: 'Bu uygulama yapılandırılmamış: VBB verilerine erişimi yok.',
+    },
+    unknownStop: {
+        en: 'VBB no longer knows this stop.',
+        de: 'Der VBB kennt diese Haltestelle nicht mehr.',
+        fr: 'VBB ne connaît plus cet arrêt.',
+        es: 'VBB ya no reconoce esta parada.',
+        tr: 'VBB artık bu durağı tanımıyor.',
+    },
+    expiredTrip: {
+        en: 'VBB no longer has details of this trip.',
+        de: 'Der VBB hat keine Angaben mehr zu dieser Fahrt.',
+        fr: 'VBB n’a plus de détails sur ce trajet.',
+        es: 'VBB ya no tiene detalles de este viaje.',
+        tr: 'VBB’de bu seferin ayrıntıları artık yok.',
+    },
+    badRequest: {
+        en: 'VBB refused the request.',
+        de: 'Der VBB hat die Anfrage abgelehnt.',
+        fr: 'VBB a refusé la requête.',
+        es: 'VBB ha rechazado la consulta.',
+        tr: 'VBB isteği reddetti.',
+    },
+};

@@ -1,0 +1,52 @@
+export default {
+    title: { en: 'Search', de: 'Suche', fr: 'Recherche', es: 'Buscar', tr: 'Ara' },
+    fieldLabel: {
+        en: 'Stop name',
+        de: 'Name der Haltestelle',
+        fr: 'Nom de l’arrêt',
+        es: 'Nombre de la parada',
+        tr: 'Durak adı',
+    },
+    clear: {
+        en: 'Clear search',
+        de: 'Suche leeren',
+        fr: 'Effacer la recherche',
+        es: 'Borrar búsqueda',
+        tr: 'Aramayı temizle',
+    },
+    promptTitle: {
+        en: 'Find your stop',
+        de: 'Finde deine Haltestelle',
+        fr: 'Trouvez votre arrêt',
+        es: 'Encuentra tu parada',
+        tr: 'Durağınızı bulun',
+    },
+    promptText: {
+        en: 'Type at least two letters. The search covers Berlin and Brandenburg, and works offline.',
+        de: 'Gib mindestens zwei Buchstaben ein. Die Suche umfasst Berlin und Brandenburg und funktioniert offline.',
+        fr: 'Saisissez au moins deux lettres. La recherche couvre Berlin et le Brandebourg, même hors ligne.',
+        es: 'Escribe al menos dos letras. La búsqueda abarca Berlín y Brandeburgo, y funciona sin conexión.',
+        tr: 'En az iki harf yazın. Arama Berlin ve Brandenburg’u kapsar, çevrimdışı da çalışır.',
+    },
+    searching: {
+        en: 'Searching…',
+        de: 'Suche läuft …',
+        fr: 'Recherche…',
+        es: 'Buscando…',
+        tr: 'Aranıyor…',
+    },
+    noResultsTitle: {
+        en: 'No stop found',
+        de: 'Keine Haltestelle gefunden',
+        fr: 'Aucun arrêt trouvé',
+        es: 'No se ha encontrado ninguna parada',
+        tr: 'Durak bulunamadı',
+    },
+    noResultsText: {
+        en: 'Check the spelling, or try the name of the town.',
+        de: 'Prüfe die Schreibweise oder suche nach dem Ort.',
+        fr: 'Vérifiez l’orthographe ou essayez le nom de la commune.',
+        es: 'Revisa la ortografía o prueba con el nombre de la localidad.',
+        tr: 'Yazımı kontrol edin veya yerleşim adını deneyin.',
+    },
+};

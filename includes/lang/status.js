@@ -1,0 +1,53 @@
+export default {
+    onTime: { en: 'on time', de: 'pünktlich', fr: 'à l’heure', es: 'en hora', tr: 'zamanında' },
+    planned: { en: 'planned', de: 'geplant', fr: 'théorique', es: 'programado', tr: 'planlanan' },
+    late: {
+        en: '+%{count} min',
+        de: '+%{count} Min.',
+        fr: '+%{count} min',
+        es: '+%{count} min',
+        tr: '+%{count} dk',
+    },
+    early: {
+        en: '%{count} min early',
+        de: '%{count} Min. früher',
+        fr: '%{count} min d’avance',
+        es: '%{count} min antes',
+        tr: '%{count} dk erken',
+    },
+    lateInFull: {
+        en: { one: '%{count} minute late', other: '%{count} minutes late' },
+        de: { one: '%{count} Minute später', other: '%{count} Minuten später' },
+        fr: { one: '%{count} minute de retard', other: '%{count} minutes de retard' },
+        es: { one: '%{count} minuto de retraso', other: '%{count} minutos de retraso' },
+        tr: '%{count} dakika gecikmeli',
+    },
+    earlyInFull: {
+        en: { one: '%{count} minute early', other: '%{count} minutes early' },
+        de: { one: '%{count} Minute früher', other: '%{count} Minuten früher' },
+        fr: { one: '%{count} minute d’avance', other: '%{count} minutes d’avance' },
+        es: { one: '%{count} minuto de adelanto', other: '%{count} minutos de adelanto' },
+        tr: '%{count} dakika erken',
+    },
+    cancelled: {
+        en: 'Cancelled',
+        de: 'Fällt aus',
+        fr: 'Supprimé',
+        es: 'Cancelado',
+        tr: 'İptal edildi',
+    },
+    skipped: {
+        en: 'Does not stop here',
+        de: 'Halt entfällt',
+        fr: 'Arrêt non desservi',
+        es: 'No para aquí',
+        tr: 'Burada durmuyor',
+    },
+    notLive: {
+        en: 'not live',
+        de: 'nicht live',
+        fr: 'pas en temps réel',
+        es: 'sin tiempo real',
+        tr: 'canlı değil',
+    },
+};
