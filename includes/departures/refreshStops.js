@@ -1,0 +1,68 @@
+import { syncActivities } from '../activities/syncActivities.js';
+import { syncAlerts } from '../alerts/syncAlerts.js';
+import { findStop } from '../stops/catalogue.js';
+import { getRequest, usePollingStore } from '../stores/pollingStore.js';
+import { useUserStore } from '../stores/userStore.js';
+import { refreshTimetables } from '../widgets/refreshTimetables.js';
+import { syncWidgets } from '../widgets/syncWidgets.js';
+import { requestBoard } from './requestBoard.js';
+import { advanceBackoff, FEED_PAUSE_CODES } from './schedule.js';
+
+/** Returns the stops whose boards list a followed or alerted departure. */
+export function getTrackedStopIds() {
+    const { sessions, alerts } = useUserStore.getState();
+    return [...sessions, ...alerts].map(({ boardStopId }) => boardStopId).filter(findStop);
+}
+
+/** Returns the stops that refresh at the user's interval, visible ones first. */
+export function getPriorityStopIds() {
+    return [...usePollingStore.getState().visibleStopIds.filter(findStop), ...getTrackedStopIds()];
+}
+
+export function getPinnedStopIds() {
+    return useUserStore
+        .getState()
+        .pins.map(({ stopId }) => stopId)
+        .filter(findStop);
+}
+
+function recordResults(results) {
+    const pauseCode = results.find((result) => FEED_PAUSE_CODES.includes(result));
+    if (pauseCode !== undefined) {
+        usePollingStore.setState({ pauseCode });
+    }
+    if (results.includes('success')) {
+        usePollingStore.setState({ isConnected: true });
+    }
+    if (results.includes('network')) {
+        usePollingStore.setState(({ backoff }) => ({
+            backoff: advanceBackoff(backoff, Date.now()),
+        }));
+    } else if (
+        getPriorityStopIds().every((stopId) => getRequest(stopId)?.errorCode !== 'network')
+    ) {
+        usePollingStore.setState({ backoff: null });
+    }
+}
+
+/** Applies the stored boards and the current time to the alerts and the Live Activities. */
+export function syncTrackedDepartures(services) {
+    return Promise.all([syncAlerts(services), syncActivities(services)]);
+}
+
+/** The one refresh path: requests the boards of `stopIds`, then updates every native surface. */
+export async function refreshStops(services, stopIds) {
+    const results = await Promise.all(
+        stopIds.map((stopId) => requestBoard(services.departuresSource, stopId)),
+    );
+    recordResults(results);
+    await syncTrackedDepartures(services);
+    await refreshTimetables(services.departuresSource);
+    await syncWidgets(services);
+}
+
+/** Like refreshStops, for a pull or a return to the foreground: it also ends a polling pause. */
+export function resumeAndRefresh(services, stopIds) {
+    usePollingStore.setState({ pauseCode: null });
+    return refreshStops(services, stopIds);
+}
