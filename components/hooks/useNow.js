@@ -1,0 +1,5 @@
+import { useClockStore } from '../../includes/stores/clockStore.js';
+
+export function useNow() {
+    return useClockStore((state) => state.nowMs);
+}

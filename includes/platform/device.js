@@ -1,0 +1,27 @@
+import { addEventListener as addNetworkListener, configure } from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
+import * as Linking from 'expo-linking';
+import { getLocales } from 'expo-localization';
+
+// By default NetInfo polls a Google URL. The app contacts no host but the feed's.
+configure({ reachabilityShouldRun: () => false });
+
+export const device = {
+    createUuid: randomUUID,
+    getInitialUrl: Linking.getInitialURL,
+    openSystemSettings: Linking.openSettings,
+
+    getLanguageCodes() {
+        return getLocales().map(({ languageCode }) => languageCode);
+    },
+
+    addConnectivityListener(listener) {
+        // `isConnected` is null while the state is unknown.
+        return addNetworkListener(({ isConnected }) => listener(isConnected !== false));
+    },
+
+    addUrlListener(listener) {
+        const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+        return () => subscription.remove();
+    },
+};
