@@ -25,8 +25,12 @@ export function buildAlert(snapshot, { id, thresholdMin, isAutomatic }) {
     };
 }
 
+/** A cancellation resets a late trip to its scheduled time, and must still be reported first. */
 export function isAlertExpired(alert, nowMs) {
-    return nowMs >= getDisplayTime(alert) + EXPIRY_AFTER_DEPARTURE_MS;
+    return (
+        nowMs >= getDisplayTime(alert) + EXPIRY_AFTER_DEPARTURE_MS &&
+        !isNotificationDue(alert, nowMs)
+    );
 }
 
 export function isNotificationDue(alert, nowMs) {
