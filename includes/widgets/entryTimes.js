@@ -1,4 +1,3 @@
-import { getListedUntil } from '../departures/display.js';
 import { BOARD_DURATION_MS } from '../departures/selection.js';
 import { floorToMinute, MINUTE_MS } from '../time.js';
 
@@ -17,21 +16,21 @@ function thinTimes(times, intervalMs) {
 }
 
 /**
- * Returns the start of each timeline entry: now, each minute of the countdown, then each minute in
- * which one of `plannedDepartures` drops out. After 90 minutes, those are merged into the shortest
- * intervals that keep the total within MAX_ENTRY_COUNT.
+ * Returns the start of each timeline entry: now, each minute of the countdown, then each of
+ * `changeTimes`. After 90 minutes, those are merged into the shortest intervals that keep the total
+ * within MAX_ENTRY_COUNT.
  */
-export function listEntryTimes(plannedDepartures, nowMs) {
+export function listEntryTimes(changeTimes, nowMs) {
     const countdownTimes = Array.from(
         { length: COUNTDOWN_DURATION_MIN },
         (_, index) => floorToMinute(nowMs) + (index + 1) * MINUTE_MS,
     );
-    const removalTimes = [...new Set(plannedDepartures.map(getListedUntil))]
+    const sortedTimes = [...new Set(changeTimes)]
         .filter((timeMs) => timeMs > countdownTimes.at(-1))
         .sort((first, second) => first - second);
     const isEarly = (timeMs) => timeMs <= nowMs + BOARD_DURATION_MS;
-    const earlyTimes = [...countdownTimes, ...thinTimes(removalTimes.filter(isEarly), MINUTE_MS)];
-    const lateTimes = removalTimes.filter((timeMs) => !isEarly(timeMs));
+    const earlyTimes = [...countdownTimes, ...thinTimes(sortedTimes.filter(isEarly), MINUTE_MS)];
+    const lateTimes = sortedTimes.filter((timeMs) => !isEarly(timeMs));
     const thinnedTimes = INTERVALS_MIN.map((minutes) =>
         thinTimes(lateTimes, minutes * MINUTE_MS),
     ).find((times) => earlyTimes.length + times.length < MAX_ENTRY_COUNT);

@@ -4,6 +4,7 @@ import { saveTimetable, useCacheStore } from '../stores/cacheStore.js';
 import { logFeedError } from '../stores/feedMetaStore.js';
 import { getRequest, usePollingStore } from '../stores/pollingStore.js';
 import { useUserStore } from '../stores/userStore.js';
+import { yieldToEventLoop } from '../tasks.js';
 import { MAX_DURATION_MIN } from '../vbb/source.js';
 import {
     getTimetableStart,
@@ -36,6 +37,8 @@ async function refreshTimetable(departuresSource, stopId) {
                 maxRowCount: MAX_TIMETABLE_ROW_COUNT,
             },
         );
+        // Parsing and storing 1,000 rows in one task would delay input.
+        await yieldToEventLoop();
         saveTimetable({
             stopId,
             departures: departures.slice(0, MAX_TIMETABLE_ROW_COUNT).map(removePrediction),

@@ -1,6 +1,7 @@
 import {
     compareDisplayTimes,
     getFreshness,
+    getListedUntil,
     hasDeparted,
     removePrediction,
 } from '../departures/display.js';
@@ -35,7 +36,7 @@ function createRowSelector(departures) {
 }
 
 /**
- * Combines a pin's board and optional timetable. Returns its `plannedDepartures`, and
+ * Combines a pin's board and optional timetable. Returns the `changeTimes` of its planned rows, and
  * `selectRows(period)`, which must be called with ascending periods.
  */
 export function buildStopSchedule(pin, board, timetable) {
@@ -61,5 +62,5 @@ export function buildStopSchedule(pin, board, timetable) {
         return startMs < gapEndMs ? rows.filter((row) => row.scheduledTime < gapEndMs) : rows;
     }
 
-    return { plannedDepartures, selectRows };
+    return { changeTimes: [gapEndMs, ...plannedDepartures.map(getListedUntil)], selectRows };
 }

@@ -49,8 +49,8 @@ export async function buildTimeline(userData, { boards, timetables }, nowMs, tra
         const schedule = board && buildStopSchedule(pin, board, timetables[pin.stopId]);
         sources.push({ pin, board, schedule });
     }
-    const plannedDepartures = sources.flatMap(({ schedule }) => schedule?.plannedDepartures ?? []);
-    const times = listEntryTimes(plannedDepartures, nowMs);
+    const changeTimes = sources.flatMap(({ schedule }) => schedule?.changeTimes ?? []);
+    const times = listEntryTimes(changeTimes, nowMs);
     const periods = times.map((startMs, index) => ({
         startMs,
         endMs: (times[index + 1] ?? Infinity) - 1,
