@@ -2,6 +2,7 @@ import { countFilters, listRouteOptions, NO_FILTERS } from '../includes/departur
 import { setStopFilters } from '../includes/stores/pinActions.js';
 import RouteFilterCard from './departures/RouteFilterCard.js';
 import { useBoard } from './departures/useBoard.js';
+import { useVisibleStops } from './departures/useVisibleStops.js';
 import { useTranslator } from './hooks/useTranslator.js';
 import ActionButton from './layout/ActionButton.js';
 import InlineStatus from './layout/InlineStatus.js';
@@ -12,6 +13,7 @@ export default function FilterScreen({ route }) {
     const { stopId } = route.params;
     const translate = useTranslator();
     const { board, pin, filters } = useBoard(stopId);
+    useVisibleStops([stopId]);
     const options = listRouteOptions(board?.departures ?? [], filters);
     const handleChange = (changedFilters) => setStopFilters(stopId, changedFilters);
 

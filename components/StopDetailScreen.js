@@ -61,7 +61,9 @@ export default function StopDetailScreen({ navigation, route }) {
                 {stop.name}
             </AppText>
             <WrappingRow>
-                <AppText color="onSurfaceVariant">{stop.municipality}</AppText>
+                {!stop.name.startsWith(stop.municipality) && (
+                    <AppText color="onSurfaceVariant">{stop.municipality}</AppText>
+                )}
                 {board && <DataAgeTag {...board} isOutdated={errorCode !== null} />}
             </WrappingRow>
             <WrappingRow>

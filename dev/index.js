@@ -1,6 +1,8 @@
 // The browser preview's entry point. It hands stand-ins for the iOS services to the real App.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { registerRootComponent } from 'expo';
+import { loadAsync as loadFonts } from 'expo-font';
 
 import App from '../App.js';
 import { createVbbSource } from '../includes/vbb/source.js';
@@ -20,6 +22,8 @@ const services = {
     widgets,
 };
 
+// The iOS build embeds this font.
+loadFonts({ MaterialDesignIcons: iconFont });
 registerRootComponent(() => (
     <Preview isSimulated={!accessId} services={services}>
         <App services={services} />

@@ -2,7 +2,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-import { EXPO_ENVIRONMENT } from './expoEnvironment.js';
+import { EXPO_ENVIRONMENT } from '../scripts/expoEnvironment.js';
 import { createDevServer } from './server.js';
 import { buildWidgetRuntime } from './widgetRuntime.js';
 

@@ -8,7 +8,7 @@ import { createContext, runInContext, runInNewContext } from 'node:vm';
 import { transformSync } from '@babel/core';
 
 import { memoizeByArgument } from '../includes/memoize.js';
-import { EXPO_ENVIRONMENT } from './expoEnvironment.js';
+import { EXPO_ENVIRONMENT } from '../scripts/expoEnvironment.js';
 
 const LAYOUT_PATHS = {
     activity: 'widgets/DepartureActivity.js',

@@ -15,8 +15,8 @@ export default function TrackedRow({ snapshot, removeIcon, removeLabel, onRemove
     const navigation = useNavigation();
     const translate = useTranslator();
     return (
-        <View style={styles.container}>
-            <View style={styles.content}>
+        <View>
+            <View style={styles.header}>
                 <WrappingRow style={styles.stop}>
                     <IconLabel text={formatStopName(snapshot.boardStopId, translate)} />
                     <DataAgeTag
@@ -25,24 +25,23 @@ export default function TrackedRow({ snapshot, removeIcon, removeLabel, onRemove
                         isHiddenWhenCurrent
                     />
                 </WrappingRow>
-                <DepartureRow
-                    snapshot={snapshot}
-                    style={styles.row}
-                    onPress={() => navigation.navigate('Departure', buildReference(snapshot))}
+                <IconAction
+                    icon={removeIcon}
+                    label={`${removeLabel}, ${formatTripName(snapshot, translate)}`}
+                    onPress={onRemove}
                 />
             </View>
-            <IconAction
-                icon={removeIcon}
-                label={`${removeLabel}, ${formatTripName(snapshot, translate)}`}
-                onPress={onRemove}
+            <DepartureRow
+                snapshot={snapshot}
+                style={styles.row}
+                onPress={() => navigation.navigate('Departure', buildReference(snapshot))}
             />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    container: { flexDirection: 'row', alignItems: 'center', paddingRight: 8 },
-    content: { flex: 1 },
-    stop: { paddingLeft: 16, paddingTop: 8 },
-    row: { paddingTop: 4, paddingRight: 4 },
+    header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 6 },
+    stop: { flex: 1 },
+    row: { paddingTop: 0 },
 });

@@ -25,7 +25,13 @@ export default function AppText({
         <Text
             accessibilityLanguage={useLanguage()}
             dynamicTypeRamp={DYNAMIC_TYPE_RAMPS[variant] ?? 'body'}
-            style={[styles[variant], { color: colors[color] }, isStruck && styles.struck, style]}
+            style={[
+                styles.base,
+                styles[variant],
+                { color: colors[color] },
+                isStruck && styles.struck,
+                style,
+            ]}
             {...props}
         />
     );
@@ -34,6 +40,7 @@ export default function AppText({
 const TABULAR = { fontVariant: ['tabular-nums'] };
 
 const styles = StyleSheet.create({
+    base: { minWidth: 0 },
     hero: { fontFamily: FONTS.bold, fontSize: 72, letterSpacing: -1.5, ...TABULAR },
     headline: { fontFamily: FONTS.bold, fontSize: 26, letterSpacing: -0.4 },
     time: { fontFamily: FONTS.bold, fontSize: 26, letterSpacing: -0.4, ...TABULAR },

@@ -2,20 +2,13 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { DefaultTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
-import { FONTS, PALETTE } from '../../includes/theme.js';
+import { PALETTE } from '../../includes/theme.js';
 
-function buildTheme(baseTheme, colors) {
-    return {
-        ...baseTheme,
-        colors: { ...baseTheme.colors, ...colors },
-        fonts: configureFonts({ config: { fontFamily: FONTS.regular } }),
-    };
-}
-
-const LIGHT_THEME = buildTheme(MD3LightTheme, PALETTE.light);
-const DARK_THEME = buildTheme(MD3DarkTheme, PALETTE.dark);
+// Paper's Babel plugin does not map MD3DarkTheme, so importing it would bundle the whole library.
+const LIGHT_THEME = { ...DefaultTheme, colors: PALETTE.light };
+const DARK_THEME = { ...DefaultTheme, dark: true, colors: PALETTE.dark };
 
 export default function ThemeProvider({ children }) {
     const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
@@ -25,9 +18,9 @@ export default function ThemeProvider({ children }) {
     }, [theme]);
 
     return (
-        <PaperProvider theme={theme}>
+        <PaperThemeProvider theme={theme}>
             <StatusBar style="auto" />
             {children}
-        </PaperProvider>
+        </PaperThemeProvider>
     );
 }

@@ -78,10 +78,12 @@ export default function Navigator() {
                 <Stack.Screen
                     name="Stops"
                     component={StopsScreen}
-                    options={{
+                    options={({ navigation, route }) => ({
                         ...buildOptions('stops.title'),
-                        headerRight: () => <StopsHeaderActions />,
-                    }}
+                        headerRight: () => (
+                            <StopsHeaderActions navigation={navigation} route={route} />
+                        ),
+                    })}
                 />
                 <Stack.Screen
                     name="Search"

@@ -1,13 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Portal, useTheme } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'react-native-paper';
 
 import { SCREEN_MARGIN } from '../../includes/theme.js';
 import { useTranslator } from '../hooks/useTranslator.js';
 import AppIcon from '../layout/AppIcon.js';
 import ListRow from '../layout/ListRow.js';
 
-const NAVIGATION_BAR_HEIGHT = 52;
 const ITEMS = [
     { routeName: 'Alerts', titleKey: 'alerts.title', icon: 'bell-outline' },
     { routeName: 'WidgetSetup', titleKey: 'widgets.title', icon: 'widgets-outline' },
@@ -15,42 +14,50 @@ const ITEMS = [
 ];
 
 /** The overflow menu that opens the secondary screens. */
-export default function ScreenMenu({ onSelect, onDismiss }) {
+export default function ScreenMenu() {
+    const navigation = useNavigation();
     const translate = useTranslator();
     const { colors } = useTheme();
-    const top = useSafeAreaInsets().top + NAVIGATION_BAR_HEIGHT;
+    const closeMenu = () => navigation.setParams({ isMenuOpen: false });
+
+    function openScreen(routeName) {
+        closeMenu();
+        navigation.navigate(routeName);
+    }
 
     return (
-        <Portal>
-            <View style={StyleSheet.absoluteFill} aria-modal onAccessibilityEscape={onDismiss}>
-                <Pressable
-                    role="button"
-                    aria-label={translate('common.closeMenu')}
-                    style={StyleSheet.absoluteFill}
-                    onPress={onDismiss}
-                />
-                <View style={[styles.menu, { top, backgroundColor: colors.surfaceVariant }]}>
-                    {ITEMS.map(({ routeName, titleKey, icon }) => (
-                        <ListRow
-                            key={routeName}
-                            title={translate(titleKey)}
-                            trailing={<AppIcon name={icon} />}
-                            onPress={() => onSelect(routeName)}
-                        />
-                    ))}
-                </View>
+        <View
+            style={StyleSheet.absoluteFill}
+            accessibilityViewIsModal
+            onAccessibilityEscape={closeMenu}
+        >
+            <Pressable
+                role="button"
+                aria-label={translate('common.closeMenu')}
+                style={StyleSheet.absoluteFill}
+                onPress={closeMenu}
+            />
+            <View style={[styles.menu, { backgroundColor: colors.surfaceVariant }]}>
+                {ITEMS.map(({ routeName, titleKey, icon }) => (
+                    <ListRow
+                        key={routeName}
+                        title={translate(titleKey)}
+                        trailing={<AppIcon name={icon} />}
+                        onPress={() => openScreen(routeName)}
+                    />
+                ))}
             </View>
-        </Portal>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
     menu: {
-        position: 'absolute',
-        right: SCREEN_MARGIN,
+        alignSelf: 'flex-end',
         width: 280,
+        marginRight: SCREEN_MARGIN,
         paddingVertical: 6,
         borderRadius: 20,
-        boxShadow: '0 8px 28px rgba(0, 0, 0, 0.25)',
+        boxShadow: '0 10px 20px rgba(0, 0, 0, 0.25)',
     },
 });

@@ -1,36 +1,27 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../hooks/useTranslator.js';
 import IconAction from '../layout/IconAction.js';
-import ScreenMenu from './ScreenMenu.js';
 
-export default function StopsHeaderActions() {
-    const navigation = useNavigation();
+/** The native header cannot hold the menu, so Stops renders it when `isMenuOpen` is set. */
+export default function StopsHeaderActions({ navigation, route }) {
     const translate = useTranslator();
-    const [isMenuOpen, setIsMenuOpen] = useState(false);
+    const isMenuOpen = Boolean(route.params?.isMenuOpen);
 
-    function openScreen(routeName) {
-        setIsMenuOpen(false);
-        navigation.navigate(routeName);
+    function openSearch() {
+        navigation.setParams({ isMenuOpen: false });
+        navigation.navigate('Search');
     }
 
     return (
         <View style={styles.actions}>
-            <IconAction
-                icon="plus"
-                label={translate('stops.add')}
-                onPress={() => openScreen('Search')}
-            />
+            <IconAction icon="plus" label={translate('stops.add')} onPress={openSearch} />
             <IconAction
                 icon="dots-horizontal"
                 label={translate('common.more')}
-                onPress={() => setIsMenuOpen(true)}
+                aria-expanded={isMenuOpen}
+                onPress={() => navigation.setParams({ isMenuOpen: !isMenuOpen })}
             />
-            {isMenuOpen && (
-                <ScreenMenu onSelect={openScreen} onDismiss={() => setIsMenuOpen(false)} />
-            )}
         </View>
     );
 }

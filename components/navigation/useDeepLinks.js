@@ -6,11 +6,8 @@ import { getCurrentTranslator } from '../../includes/stores/deviceStore.js';
 import { useServices } from '../hooks/useServices.js';
 import { showToast } from '../layout/ToastHost.js';
 
-// The launch URL opens once, and not again when the navigator remounts after a render error.
-const devicesWithHandledLaunch = new WeakSet();
-
 function openUrl(url, navigation, services) {
-    if (url === null || !isAppUrl(url)) {
+    if (!isAppUrl(url)) {
         return;
     }
     const route = parseAppUrl(url);
@@ -33,10 +30,6 @@ export function useDeepLinks(navigation, isReady) {
         }
         const { device, notifications } = services;
         const handleUrl = (url) => openUrl(url, navigation, services);
-        if (!devicesWithHandledLaunch.has(device)) {
-            devicesWithHandledLaunch.add(device);
-            device.getInitialUrl().then(handleUrl);
-        }
         const cleanups = [
             device.addUrlListener(handleUrl),
             notifications.addTapListener(handleUrl),

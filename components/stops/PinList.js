@@ -1,18 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
-import { movePin } from '../includes/stores/pinActions.js';
-import { useUserStore } from '../includes/stores/userStore.js';
-import { useRefreshControl } from './departures/useRefreshControl.js';
-import { useVisibleStops } from './departures/useVisibleStops.js';
-import { useTranslator } from './hooks/useTranslator.js';
-import ActionButton from './layout/ActionButton.js';
-import AppText from './layout/AppText.js';
-import EmptyState from './layout/EmptyState.js';
-import StopsListHeader from './stops/StopsListHeader.js';
-import SwipeableStopCard from './stops/SwipeableStopCard.js';
+import { movePin } from '../../includes/stores/pinActions.js';
+import { useUserStore } from '../../includes/stores/userStore.js';
+import { useRefreshControl } from '../departures/useRefreshControl.js';
+import { useVisibleStops } from '../departures/useVisibleStops.js';
+import { useTranslator } from '../hooks/useTranslator.js';
+import ActionButton from '../layout/ActionButton.js';
+import AppText from '../layout/AppText.js';
+import EmptyState from '../layout/EmptyState.js';
+import StopsListHeader from './StopsListHeader.js';
+import SwipeableStopCard from './SwipeableStopCard.js';
 
 // The cards that fit on screen, assumed until the list has measured them.
 const INITIAL_VISIBLE_INDEXES = [0, 1, 2];
@@ -25,7 +26,8 @@ function renderCard({ item }) {
     return <SwipeableStopCard pin={item} />;
 }
 
-export default function StopsScreen({ navigation }) {
+export default function PinList() {
+    const navigation = useNavigation();
     const translate = useTranslator();
     const pins = useUserStore((state) => state.pins);
     const refreshControl = useRefreshControl();

@@ -1,5 +1,5 @@
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useTheme } from 'react-native-paper';
 
@@ -15,6 +15,7 @@ function SwipeableStopCard({ pin }) {
     const translate = useTranslator();
     const { colors } = useTheme();
     const { deletePin } = usePinActions();
+    const [isSwiped, setIsSwiped] = useState(false);
     const handleDelete = () => deletePin(pin);
 
     // VoiceOver uses the header's accessibility action instead of this covered button.
@@ -35,10 +36,15 @@ function SwipeableStopCard({ pin }) {
         <Swipeable
             renderRightActions={renderDeleteButton}
             overshootRight={false}
+            onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+            onSwipeableClose={() => setIsSwiped(false)}
             containerStyle={styles.container}
             childrenContainerStyle={styles.card}
         >
-            <StopCard pin={pin} onDelete={handleDelete} />
+            {/* Releasing a swipe must not count as a press on the card. */}
+            <View style={isSwiped && styles.swiped}>
+                <StopCard pin={pin} onDelete={handleDelete} />
+            </View>
         </Swipeable>
     );
 }
@@ -48,6 +54,7 @@ export default memo(SwipeableStopCard);
 const styles = StyleSheet.create({
     container: { marginBottom: 12 },
     card: { paddingHorizontal: SCREEN_MARGIN },
+    swiped: { pointerEvents: 'none' },
     deleteButton: {
         alignItems: 'center',
         justifyContent: 'center',

@@ -49,7 +49,7 @@ function formatDeparture(trip, stopIndex) {
         ProductAtStop: { name, line: name, cls: PRODUCTS[product].productClass },
         stop: stops[stopIndex].name,
         mainMastExtId: getStationNumber(stops[stopIndex].id),
-        direction: RING_HEADSIGNS[name] ?? stops.at(-1).name,
+        direction: RING_HEADSIGNS[name] ?? stops.at(-1).name.replace(/( \(|\/)[^,]*$/, ''),
         directionFlag,
         track: tracks[product],
         ...formatTimes(trip, stopIndex),

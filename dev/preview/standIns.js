@@ -22,7 +22,6 @@ export function openAppUrl(url) {
 
 export const device = {
     createUuid: () => crypto.randomUUID(),
-    getInitialUrl: async () => null,
     getLanguageCodes: () => navigator.languages.map((tag) => tag.split('-')[0]),
     openSystemSettings: () => alert('On an iPhone this opens the system settings.'),
     addConnectivityListener(listener) {

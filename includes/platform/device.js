@@ -8,7 +8,7 @@ configure({ reachabilityShouldRun: () => false });
 
 export const device = {
     createUuid: randomUUID,
-    getInitialUrl: Linking.getInitialURL,
+
     openSystemSettings: Linking.openSettings,
 
     getLanguageCodes() {
@@ -20,8 +20,16 @@ export const device = {
         return addNetworkListener(({ isConnected }) => listener(isConnected !== false));
     },
 
+    /** Calls `listener(url)` once for each link, also the one that launched the app. */
     addUrlListener(listener) {
-        const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+        function handleUrl({ url }) {
+            if (url) {
+                Linking.clearInitialURL();
+                listener(url);
+            }
+        }
+        handleUrl({ url: Linking.getLinkingURL() });
+        const subscription = Linking.addEventListener('url', handleUrl);
         return () => subscription.remove();
     },
 };
