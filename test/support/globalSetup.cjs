@@ -1,0 +1,3 @@
+const { buildWidgetRuntime } = require('../../dev/widgetRuntime.js');
+
+module.exports = async () => buildWidgetRuntime();
