@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Pressable, StyleSheet } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
@@ -20,8 +19,7 @@ import StopCardHeader from './StopCardHeader.js';
 
 const ROW_COUNT = 3;
 
-export default function StopCard({ pin, onDelete }) {
-    const navigation = useNavigation();
+export default function StopCard({ pin, onPress, onDelete }) {
     const translate = useTranslator();
     const nowMs = useNow();
     const startDrag = useReorderableDrag();
@@ -43,10 +41,7 @@ export default function StopCard({ pin, onDelete }) {
     const departures = board
         ? selectDepartures(board, { filters: pin, limit: ROW_COUNT }, nowMs)
         : [];
-    const pressHandlers = {
-        onPress: () => navigation.navigate('StopDetail', { stopId }),
-        onLongPress: startDrag,
-    };
+    const pressHandlers = { onPress, onLongPress: startDrag };
     return (
         <Pressable accessible={false} {...pressHandlers}>
             <Card>

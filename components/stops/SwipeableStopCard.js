@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useTheme } from 'react-native-paper';
 
@@ -12,11 +13,19 @@ import StopCard from './StopCard.js';
 import { usePinActions } from './usePinActions.js';
 
 function SwipeableStopCard({ pin }) {
+    const navigation = useNavigation();
     const translate = useTranslator();
     const { colors } = useTheme();
     const { deletePin } = usePinActions();
     const [isSwiped, setIsSwiped] = useState(false);
     const handleDelete = () => deletePin(pin);
+
+    function handlePress() {
+        // Neither the end of a swipe nor the tap that closes it opens the stop.
+        if (!isSwiped) {
+            navigation.navigate('StopDetail', { stopId: pin.stopId });
+        }
+    }
 
     // VoiceOver uses the header's accessibility action instead of this covered button.
     const renderDeleteButton = () => (
@@ -41,10 +50,7 @@ function SwipeableStopCard({ pin }) {
             containerStyle={styles.container}
             childrenContainerStyle={styles.card}
         >
-            {/* Releasing a swipe must not count as a press on the card. */}
-            <View style={isSwiped && styles.swiped}>
-                <StopCard pin={pin} onDelete={handleDelete} />
-            </View>
+            <StopCard pin={pin} onPress={handlePress} onDelete={handleDelete} />
         </Swipeable>
     );
 }
@@ -54,7 +60,6 @@ export default memo(SwipeableStopCard);
 const styles = StyleSheet.create({
     container: { marginBottom: 12 },
     card: { paddingHorizontal: SCREEN_MARGIN },
-    swiped: { pointerEvents: 'none' },
     deleteButton: {
         alignItems: 'center',
         justifyContent: 'center',
