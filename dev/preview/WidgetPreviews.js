@@ -2,18 +2,18 @@ import { useState } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { useNow } from '../../components/hooks/useNow.js';
-import { MINUTE_MS } from '../../includes/time.js';
+import { getNextBerlinHour, MINUTE_MS } from '../../includes/time.js';
 import { WIDGET_FAMILIES } from '../../includes/widgets/families.js';
 import LayoutNode from './LayoutNode.js';
 import { findModifier } from './modifierStyles.js';
 import { openAppUrl, useSystemStore } from './standIns.js';
 import { useLayoutTree } from './useLayoutTree.js';
 
-const OFFSET_LABELS = {
-    0: 'Now',
-    10: 'After 10 minutes without the app',
-    45: 'After 45 minutes without the app',
-    720: 'After 12 hours without the app',
+const TIME_OPTIONS = {
+    Now: (nowMs) => nowMs,
+    'In 10 minutes, without the app': (nowMs) => nowMs + 10 * MINUTE_MS,
+    'In 45 minutes, without the app': (nowMs) => nowMs + 45 * MINUTE_MS,
+    'At 08:00, without the app': (nowMs) => getNextBerlinHour(8, nowMs),
 };
 
 function WidgetPreview({ widgetFamily, props }) {
@@ -35,20 +35,15 @@ function WidgetPreview({ widgetFamily, props }) {
 
 export default function WidgetPreviews() {
     const timeline = useSystemStore((state) => state.timeline);
-    const [offsetMin, setOffsetMin] = useState(0);
-    const timeMs = useNow() + offsetMin * MINUTE_MS;
+    const [timeOption, setTimeOption] = useState('Now');
+    const timeMs = TIME_OPTIONS[timeOption](useNow());
     const entry = timeline.findLast(({ timestamp }) => timestamp <= timeMs) ?? timeline[0];
     return (
         <section aria-label="Widgets">
             <h2>Widgets (approximation)</h2>
-            <select
-                aria-label="Widget time"
-                onChange={({ target }) => setOffsetMin(Number(target.value))}
-            >
-                {Object.entries(OFFSET_LABELS).map(([minutes, label]) => (
-                    <option key={minutes} value={minutes}>
-                        {label}
-                    </option>
+            <select aria-label="Widget time" onChange={({ target }) => setTimeOption(target.value)}>
+                {Object.keys(TIME_OPTIONS).map((label) => (
+                    <option key={label}>{label}</option>
                 ))}
             </select>
             {Object.values(WIDGET_FAMILIES).map((widgetFamily) => (
