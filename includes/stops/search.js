@@ -11,6 +11,12 @@ const MAX_RESULT_COUNT = 50;
 const MAX_CORRECTED_TERM_COUNT = 8;
 const SCORE_PER_EDIT = -2.5;
 
+/** Removes line names and the word for "stop", as in "U8 Hermannplatz", if other terms remain. */
+function removeNonNameTerms(terms) {
+    const nameTerms = terms.filter((term) => !/^(([sumxn]|r[be])\d{1,2}|haltestelle)$/.test(term));
+    return nameTerms.length > 0 ? nameTerms : terms;
+}
+
 function findMatches(text, terms) {
     const query = buildQuery(text, terms);
     // The scan keeps only the busiest candidates, so exact names are looked up separately.
@@ -52,7 +58,7 @@ export function searchStops(query) {
         return [];
     }
     completeSearchIndex();
-    const matches = findTolerantMatches(query, terms);
+    const matches = findTolerantMatches(query, removeNonNameTerms(terms));
     matches.sort((first, second) => second.score - first.score);
     return removeDuplicates(matches.map((match) => match.stopIndex))
         .slice(0, MAX_RESULT_COUNT)

@@ -22,6 +22,8 @@ test.each([
     ['hbf', 'S+U Berlin Hauptbahnhof'],
     ['s-bhf tempelhof', 'S+U Tempelhof'],
     ['u ostkreuz', 'S Ostkreuz'],
+    ['u8 hermannplatz', 'U Hermannplatz'],
+    ['haltestelle ostkreuz', 'S Ostkreuz'],
     ['eberswalde', 'Eberswalde, Hauptbahnhof'],
     ['kotti', 'U Kottbusser Tor'],
     ['görli', 'U Görlitzer Bahnhof'],
