@@ -59,7 +59,7 @@ export default function DepartureActions({ snapshot }) {
                     }
                 />
             )}
-            {/* The permission banner follows the store, so it goes once permission is granted. */}
+            {/* This banner reads the store, so that granting the permission removes it. */}
             {isDenied && <RefusalBanner refusal="permissionDenied" />}
             {refusal !== null && refusal !== 'permissionDenied' && (
                 <RefusalBanner refusal={refusal} />

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { findDeparture } from '../../includes/departures/identity.js';
 import { buildSnapshot } from '../../includes/departures/tracking.js';
@@ -12,16 +12,16 @@ export function useDepartureSnapshot(reference, board) {
     const trackedSnapshot = useUserStore(({ sessions, alerts }) =>
         findDeparture([...sessions, ...alerts], reference),
     );
-    const listedSnapshot = useMemo(() => {
-        const departure = findDeparture(board?.departures ?? [], reference);
-        return departure && buildSnapshot(departure, board);
-    }, [board, reference]);
-    const [lastSnapshot, setLastSnapshot] = useState(listedSnapshot);
-    if (listedSnapshot && listedSnapshot !== lastSnapshot) {
-        setLastSnapshot(listedSnapshot);
+    const [last, setLast] = useState({});
+    const departure = findDeparture(board?.departures ?? [], last.snapshot ?? reference);
+    const snapshot = departure
+        ? buildSnapshot(departure, board)
+        : (last.snapshot ?? trackedSnapshot);
+    if (departure && departure !== last.departure) {
+        setLast({ departure, snapshot });
     }
     return {
-        snapshot: listedSnapshot ?? lastSnapshot ?? trackedSnapshot,
-        notices: listedSnapshot?.noticeIndexes.map((index) => board.notices[index]) ?? [],
+        snapshot,
+        notices: departure?.noticeIndexes.map((index) => board.notices[index]) ?? [],
     };
 }

@@ -1,7 +1,7 @@
 import { getDisplayTime, isCancelled } from '../departures/display.js';
 import { isSameDirection } from '../departures/identity.js';
 import { listUpcomingDepartures } from '../departures/selection.js';
-import { updateSnapshot } from '../departures/tracking.js';
+import { getLastKnownTime, updateSnapshot } from '../departures/tracking.js';
 import { MINUTE_MS } from '../time.js';
 
 export const MAX_ACTIVITY_COUNT = 3;
@@ -20,7 +20,7 @@ export function getFollowRefusal(sessions, departure) {
 /** Returns when iOS must mark the activity stale, and why: 'outdated' or 'departed'. */
 export function getStaleness(session) {
     const outdatedAt = session.feedTimestamp + STALE_AFTER_FEED_MS;
-    const departedAt = getDisplayTime(session) + END_AFTER_DEPARTURE_MS;
+    const departedAt = getLastKnownTime(session) + END_AFTER_DEPARTURE_MS;
     return outdatedAt < departedAt
         ? { staleAt: outdatedAt, staleReason: 'outdated' }
         : { staleAt: departedAt, staleReason: 'departed' };
@@ -29,7 +29,7 @@ export function getStaleness(session) {
 function getSessionState(session, nowMs) {
     const endsAt =
         session.cancelledAt === null
-            ? getDisplayTime(session) + END_AFTER_DEPARTURE_MS
+            ? getLastKnownTime(session) + END_AFTER_DEPARTURE_MS
             : session.cancelledAt + END_AFTER_CANCELLATION_MS;
     if (nowMs >= endsAt) {
         return 'ended';

@@ -4,7 +4,13 @@ import {
     getFreshness,
     isCancelled,
 } from '../departures/display.js';
-import { formatFullStatus, formatStopName, formatTripName } from '../departures/labels.js';
+import {
+    formatFullStatus,
+    formatStopName,
+    formatTripName,
+    formatUpdatedTime,
+} from '../departures/labels.js';
+import { getLastKnownTime, updateSnapshot } from '../departures/tracking.js';
 import { buildDepartureUrl } from '../links.js';
 import { formatClockTime, MINUTE_MS } from '../time.js';
 
@@ -25,12 +31,17 @@ export function buildAlert(snapshot, { id, thresholdMin, isAutomatic }) {
     };
 }
 
-/** A cancellation resets a late trip to its scheduled time, and must still be reported first. */
 export function isAlertExpired(alert, nowMs) {
-    return (
-        nowMs >= getDisplayTime(alert) + EXPIRY_AFTER_DEPARTURE_MS &&
-        !isNotificationDue(alert, nowMs)
-    );
+    return nowMs >= getLastKnownTime(alert) + EXPIRY_AFTER_DEPARTURE_MS;
+}
+
+/** Updates `alert` from `board`. A reinstated trip can be reported as cancelled again. */
+export function updateAlert(alert, board) {
+    const snapshot = updateSnapshot(alert, board);
+    return {
+        ...snapshot,
+        hasNotifiedCancellation: alert.hasNotifiedCancellation && isCancelled(snapshot),
+    };
 }
 
 export function isNotificationDue(alert, nowMs) {
@@ -57,17 +68,22 @@ export function markNotified(alert) {
         : { ...alert, state: 'notified', lastNotifiedDelaySec: alert.delaySec };
 }
 
-export function buildNotification(alert, translate) {
+export function buildNotification(alert, nowMs, translate) {
+    const isStale = getFreshness(alert.feedTimestamp, nowMs) !== 'live';
+    const ageSuffix = isStale
+        ? ` (${formatUpdatedTime(alert.feedTimestamp, nowMs, translate)})`
+        : '';
     return {
         title: translate('alerts.notificationTitle', {
             trip: formatTripName(alert, translate),
             status: formatFullStatus(alert, translate),
         }),
-        body: translate(isCancelled(alert) ? 'alerts.cancelledBody' : 'alerts.delayedBody', {
-            stop: formatStopName(alert.stopId, translate),
-            time: formatClockTime(getDisplayTime(alert)),
-            scheduled: formatClockTime(alert.scheduledTime),
-        }),
+        body:
+            translate(isCancelled(alert) ? 'alerts.cancelledBody' : 'alerts.delayedBody', {
+                stop: formatStopName(alert.stopId, translate),
+                time: formatClockTime(getDisplayTime(alert)),
+                scheduled: formatClockTime(alert.scheduledTime),
+            }) + ageSuffix,
         url: buildDepartureUrl(alert),
     };
 }

@@ -1,14 +1,21 @@
-import { updateSnapshot } from '../departures/tracking.js';
 import { useCacheStore } from '../stores/cacheStore.js';
 import { getCurrentTranslator } from '../stores/deviceStore.js';
 import { flushStores } from '../stores/persistence.js';
 import { isRequestInFlight } from '../stores/pollingStore.js';
 import { replaceRecords, useUserStore } from '../stores/userStore.js';
-import { buildNotification, isAlertExpired, isNotificationDue, markNotified } from './rules.js';
+import {
+    buildNotification,
+    isAlertExpired,
+    isNotificationDue,
+    markNotified,
+    updateAlert,
+} from './rules.js';
 
 async function sendNotification(notifications, dueAlert) {
     try {
-        await notifications.showNotification(buildNotification(dueAlert, getCurrentTranslator()));
+        await notifications.showNotification(
+            buildNotification(dueAlert, Date.now(), getCurrentTranslator()),
+        );
     } catch (error) {
         console.warn(`The notification for alert ${dueAlert.id} failed: ${error.message}`);
         // Restoring the unmarked alert makes the next sync try again.
@@ -26,7 +33,7 @@ export async function syncAlerts({ notifications }) {
     const { boards } = useCacheStore.getState();
     const alerts = useUserStore
         .getState()
-        .alerts.map((alert) => updateSnapshot(alert, boards[alert.boardStopId]))
+        .alerts.map((alert) => updateAlert(alert, boards[alert.boardStopId]))
         // A pending response can still report a delay that postpones the expiry.
         .filter(
             (alert) => !isAlertExpired(alert, nowMs) || isRequestInFlight(alert.boardStopId, nowMs),

@@ -12,17 +12,33 @@ export function buildReference({ boardStopId, tripId, routeId, direction, stopId
     return { boardStopId, tripId, routeId, direction, stopId, scheduledTime };
 }
 
+function isSameStopAndTime(first, second) {
+    return first.scheduledTime === second.scheduledTime && first.stopId === second.stopId;
+}
+
+/** Whether a trip to another terminus shares the route, direction, stop and time of `departure`. */
+export function hasConcurrentTrip(departures, departure) {
+    return departures.some(
+        (other) =>
+            isSameStopAndTime(other, departure) &&
+            isSameDirection(other, departure) &&
+            other.headsign !== departure.headsign,
+    );
+}
+
 /**
  * Finds `reference` among departures, alerts or activity sessions, or returns undefined.
- * Trip IDs can change between polls, so the route and direction identify it too.
+ * Trip IDs can change between polls, so the route and direction identify it too, together with the
+ * headsign if it has a concurrent trip.
  */
 export function findDeparture(departures, reference) {
-    const candidates = departures.filter(
-        ({ stopId, scheduledTime }) =>
-            scheduledTime === reference.scheduledTime && stopId === reference.stopId,
-    );
+    const candidates = departures.filter((departure) => isSameStopAndTime(departure, reference));
     return (
         candidates.find(({ tripId }) => tripId !== null && tripId === reference.tripId) ??
-        candidates.find((candidate) => isSameDirection(candidate, reference))
+        candidates.find(
+            (candidate) =>
+                isSameDirection(candidate, reference) &&
+                (!reference.hasConcurrentTrip || candidate.headsign === reference.headsign),
+        )
     );
 }

@@ -188,3 +188,9 @@ test('keeps the timer interval valid when following starts after the departure t
         departureTime: getInstant('12:05'),
     });
 });
+
+test("names the neighbouring stop from which a hub's departure leaves", () => {
+    const { banner } = renderState({ row: { mainMastExtId: '900100026' } });
+
+    expect(listVisibleTexts(banner)).toContain('S+U Alexanderplatz/Gontardstr.');
+});

@@ -178,3 +178,11 @@ test('after a relaunch, adopts its activities and ends one without a session', a
         { id: 'activity-1', props: { timeText: '12:09' } },
     ]);
 });
+
+test('keeps the activity of a late trip whose prediction disappears', async () => {
+    await refreshAtTime('12:04', [buildRow({ rtTime: '12:20' })]);
+
+    await refreshAtTime('12:10', [buildRow({ rtTime: undefined })]);
+
+    expect(getActivity().props.statusText).toBe('planned');
+});

@@ -152,3 +152,26 @@ test('refuses an eleventh alert', async () => {
 
     expect(results.slice(-2)).toEqual([null, 'alertLimit']);
 });
+
+test('fires again when a reinstated trip is cancelled again', async () => {
+    await reportChanges({ cancelled: true }, {}, { cancelled: true });
+
+    expect(listTitles()).toEqual(['U8 to Wittenau: Cancelled', 'U8 to Wittenau: Cancelled']);
+});
+
+test('does not move to a concurrent trip with another terminus', async () => {
+    const otherRow = buildRow({ ref: 'other', direction: 'Osloer Str.', rtTime: '12:15' });
+    await refreshWithRows(services, [buildRow(), otherRow]);
+
+    await refreshWithRows(services, [otherRow]);
+
+    expect(listTitles()).toEqual([]);
+});
+
+test('states the age of a stale prediction', async () => {
+    services.departuresSource.feedAgeMs = 10 * 60_000;
+
+    await reportChanges({ rtTime: '12:10' });
+
+    expect(services.notifications.shown[0].body).toMatch(/ \(updated 11:50\)$/);
+});
