@@ -1,7 +1,7 @@
 import { removeExpiredEntries } from '../stores/cacheStore.js';
 import { advanceClock, CLOCK_STEP_MS } from '../stores/clockStore.js';
 import { readDeviceState } from '../stores/deviceStore.js';
-import { usePollingStore } from '../stores/pollingStore.js';
+import { hasNetworkError, usePollingStore } from '../stores/pollingStore.js';
 import { useUserStore } from '../stores/userStore.js';
 import { SECOND_MS } from '../time.js';
 import { syncWidgets } from '../widgets/syncWidgets.js';
@@ -47,7 +47,10 @@ function handleConnectivityChange(services, isConnected) {
     const { isConnected: wasConnected, pauseCode } = usePollingStore.getState();
     usePollingStore.setState({ isConnected });
     if (isConnected && !wasConnected && pauseCode === null) {
-        refreshStops(services, getPriorityStopIds());
+        refreshStops(services, [
+            ...getPriorityStopIds(),
+            ...getPinnedStopIds().filter(hasNetworkError),
+        ]);
     }
 }
 

@@ -1,7 +1,8 @@
 import { removeExpiredEntries } from '../stores/cacheStore.js';
 import { flushStores, loadStores } from '../stores/persistence.js';
-import { usePollingStore } from '../stores/pollingStore.js';
+import { getRequest, usePollingStore } from '../stores/pollingStore.js';
 import { getPinnedStopIds, getTrackedStopIds, refreshStops } from './refreshStops.js';
+import { isStopPauseCode } from './schedule.js';
 
 /**
  * The background task. It refreshes every pin, because iOS does not tell the app which stops were
@@ -13,7 +14,10 @@ export async function refreshInBackground(services) {
     }
     removeExpiredEntries(Date.now());
     const isPaused = usePollingStore.getState().pauseCode !== null;
-    await refreshStops(services, isPaused ? [] : [...getTrackedStopIds(), ...getPinnedStopIds()]);
+    const stopIds = [...getTrackedStopIds(), ...getPinnedStopIds()].filter(
+        (stopId) => !isPaused && !isStopPauseCode(getRequest(stopId)?.errorCode ?? null),
+    );
+    await refreshStops(services, stopIds);
     await flushStores();
     return true;
 }

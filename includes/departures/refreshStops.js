@@ -1,7 +1,7 @@
 import { syncActivities } from '../activities/syncActivities.js';
 import { syncAlerts } from '../alerts/syncAlerts.js';
 import { findStop } from '../stops/catalogue.js';
-import { getRequest, usePollingStore } from '../stores/pollingStore.js';
+import { hasNetworkError, usePollingStore } from '../stores/pollingStore.js';
 import { useUserStore } from '../stores/userStore.js';
 import { refreshTimetables } from '../widgets/refreshTimetables.js';
 import { syncWidgets } from '../widgets/syncWidgets.js';
@@ -26,22 +26,15 @@ export function getPinnedStopIds() {
         .filter(findStop);
 }
 
-function recordResults(results) {
-    const pauseCode = results.find((result) => FEED_PAUSE_CODES.includes(result));
-    if (pauseCode !== undefined) {
-        usePollingStore.setState({ pauseCode });
-    }
-    if (results.includes('success')) {
-        usePollingStore.setState({ isConnected: true });
-    }
-    if (results.includes('network')) {
-        usePollingStore.setState(({ backoff }) => ({
-            backoff: advanceBackoff(backoff, Date.now()),
-        }));
-    } else if (
-        getPriorityStopIds().every((stopId) => getRequest(stopId)?.errorCode !== 'network')
-    ) {
-        usePollingStore.setState({ backoff: null });
+function recordResult(result) {
+    const { backoff } = usePollingStore.getState();
+    if (FEED_PAUSE_CODES.includes(result)) {
+        usePollingStore.setState({ pauseCode: result });
+    } else if (result === 'network') {
+        usePollingStore.setState({ backoff: advanceBackoff(backoff, Date.now()) });
+    } else if (result === 'success') {
+        const isStillFailing = getPriorityStopIds().some(hasNetworkError);
+        usePollingStore.setState({ isConnected: true, backoff: isStillFailing ? backoff : null });
     }
 }
 
@@ -52,10 +45,9 @@ export function syncTrackedDepartures(services) {
 
 /** The one refresh path: requests the boards of `stopIds`, then updates every native surface. */
 export async function refreshStops(services, stopIds) {
-    const results = await Promise.all(
-        stopIds.map((stopId) => requestBoard(services.departuresSource, stopId)),
+    await Promise.all(
+        stopIds.map((stopId) => requestBoard(services.departuresSource, stopId).then(recordResult)),
     );
-    recordResults(results);
     await syncTrackedDepartures(services);
     await refreshTimetables(services.departuresSource);
     await syncWidgets(services);

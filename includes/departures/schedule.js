@@ -38,7 +38,7 @@ function isRequestDue(request, { isPriority, refreshSec, backoff }, nowMs) {
     if (isPriority && errorCode === 'network') {
         return backoff === null || nowMs >= backoff.retryAt;
     }
-    // The absolute value keeps polling alive after the device clock is set back.
+    // The difference is negative after the device clock is set back.
     const elapsedMs = Math.abs(nowMs - requestedAt);
     return elapsedMs >= (isPriority ? refreshSec * SECOND_MS : OFFSCREEN_INTERVAL_MS);
 }

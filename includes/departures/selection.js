@@ -1,10 +1,14 @@
 import { groupItems } from '../collections.js';
-import { MINUTE_MS } from '../time.js';
+import { floorToMinute, MINUTE_MS } from '../time.js';
 import { applyFreshness, compareDisplayTimes, getFreshness, hasDeparted } from './display.js';
 import { getDepartureModes, isExcluded, NO_FILTERS } from './filters.js';
 
 export const BOARD_DURATION_MIN = 90;
 export const BOARD_DURATION_MS = BOARD_DURATION_MIN * MINUTE_MS;
+
+export function getBoardEnd(board) {
+    return floorToMinute(board.fetchedAt) + BOARD_DURATION_MS;
+}
 
 /** Returns the departures of `board` that have not left, as displayed at `nowMs`, soonest first. */
 export function listUpcomingDepartures(board, nowMs) {

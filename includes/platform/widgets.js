@@ -1,5 +1,7 @@
 import DeparturesWidget from '../../widgets/DeparturesWidget.js';
 
+let writtenOptionsJson = null;
+
 export const widgets = {
     updateTimeline(entries) {
         DeparturesWidget.updateTimeline(
@@ -9,6 +11,10 @@ export const widgets = {
 
     /** Fills the system editor's list. Each of `options` is `{ name, value }`. */
     setStopOptions(options) {
-        DeparturesWidget.setConfigurationParameterEnum('stopId', options);
+        // Each call also reloads the widgets, and iOS limits the number of reloads.
+        if (JSON.stringify(options) !== writtenOptionsJson) {
+            DeparturesWidget.setConfigurationParameterEnum('stopId', options);
+            writtenOptionsJson = JSON.stringify(options);
+        }
     },
 };

@@ -6,8 +6,8 @@ import { REQUEST_TIMEOUT_MS } from '../vbb/client.js';
 export const usePollingStore = create(() => ({
     // By stop ID: `{ requestedAt, pendingResult, errorCode }` of the latest board request.
     requests: {},
-    // By stop ID: the time of the latest timetable request.
-    timetableRequestTimes: {},
+    // By stop ID: the earliest time of the next timetable request.
+    timetableRetryTimes: {},
     visibleStopIds: [],
     // `{ step, retryAt }` after a network failure.
     backoff: null,
@@ -30,4 +30,8 @@ export function updateRequest(stopId, changes) {
 export function isRequestInFlight(stopId, nowMs) {
     const request = getRequest(stopId);
     return Boolean(request?.pendingResult) && nowMs - request.requestedAt <= REQUEST_TIMEOUT_MS;
+}
+
+export function hasNetworkError(stopId) {
+    return getRequest(stopId)?.errorCode === 'network';
 }

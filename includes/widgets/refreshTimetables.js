@@ -7,27 +7,31 @@ import { useUserStore } from '../stores/userStore.js';
 import { yieldToEventLoop } from '../tasks.js';
 import { MAX_DURATION_MIN } from '../vbb/source.js';
 import {
+    getRetryTime,
     getTimetableStart,
     isTimetableDue,
     MAX_TIMETABLE_ROW_COUNT,
     selectTimetableStopIds,
 } from './timetableRules.js';
 
+function setRetryTime(stopId, retryAt) {
+    usePollingStore.setState(({ timetableRetryTimes }) => ({
+        timetableRetryTimes: { ...timetableRetryTimes, [stopId]: retryAt },
+    }));
+}
+
 async function refreshTimetable(departuresSource, stopId) {
     const nowMs = Date.now();
     const { boards, timetables } = useCacheStore.getState();
-    const { timetableRequestTimes, pauseCode } = usePollingStore.getState();
-    const history = {
-        fetchedAt: timetables[stopId]?.fetchedAt,
-        requestedAt: timetableRequestTimes[stopId],
-    };
-    if (pauseCode !== null || !isTimetableDue(history, nowMs)) {
+    const { timetableRetryTimes, pauseCode } = usePollingStore.getState();
+    if (
+        pauseCode !== null ||
+        !isTimetableDue(timetables[stopId], timetableRetryTimes[stopId], nowMs)
+    ) {
         return;
     }
-    usePollingStore.setState({
-        timetableRequestTimes: { ...timetableRequestTimes, [stopId]: nowMs },
-    });
-    const fromMs = getTimetableStart(boards[stopId], nowMs);
+    setRetryTime(stopId, getRetryTime(nowMs, null));
+    const fromMs = getTimetableStart(boards[stopId]);
     try {
         const { departures } = await departuresSource.getDepartures(
             stopId,
@@ -46,6 +50,7 @@ async function refreshTimetable(departuresSource, stopId) {
             fetchedAt: nowMs,
         });
     } catch (error) {
+        setRetryTime(stopId, getRetryTime(nowMs, error.code));
         logFeedError(error, Date.now());
     }
 }

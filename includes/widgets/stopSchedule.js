@@ -7,9 +7,8 @@ import {
 } from '../departures/display.js';
 import { isExcluded } from '../departures/filters.js';
 import { findDeparture } from '../departures/identity.js';
-import { BOARD_DURATION_MS } from '../departures/selection.js';
+import { getBoardEnd } from '../departures/selection.js';
 import { isEntryExpired } from '../stores/cacheStore.js';
-import { floorToMinute } from '../time.js';
 
 const ROW_COUNT = 4;
 
@@ -42,7 +41,7 @@ function createRowSelector(departures) {
 export function buildStopSchedule(pin, board, timetable) {
     const listIncluded = (departures) =>
         departures.filter((departure) => !isExcluded(departure, pin)).sort(compareDisplayTimes);
-    const boardEndMs = floorToMinute(board.fetchedAt) + BOARD_DURATION_MS;
+    const boardEndMs = getBoardEnd(board);
     const laterDepartures = timetable ? listLaterDepartures(board, timetable, boardEndMs) : [];
     const plannedDepartures = listIncluded([
         ...board.departures.map(removePrediction),

@@ -29,11 +29,11 @@ export function syncWidgets({ widgets }) {
         }
         const timeline = await buildTimeline(userData, cache, Date.now(), translate);
         try {
+            widgets.updateTimeline(timeline);
             widgets.setStopOptions([
                 { name: translate('widgets.defaultOption'), value: DEFAULT_OPTION_VALUE },
                 ...userData.pins.map((pin) => ({ name: getPinName(pin), value: pin.stopId })),
             ]);
-            widgets.updateTimeline(timeline);
             writtenInputs.set(widgets, inputs);
         } catch (error) {
             console.warn(`Writing the widget timeline failed: ${error.message}`);

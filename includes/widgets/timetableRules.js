@@ -1,5 +1,5 @@
 import { removeDuplicates } from '../collections.js';
-import { BOARD_DURATION_MS } from '../departures/selection.js';
+import { BOARD_DURATION_MS, getBoardEnd } from '../departures/selection.js';
 import { floorToMinute, getNextBerlinHour, HOUR_MS, MINUTE_MS } from '../time.js';
 import { listWidgetStopIds } from './families.js';
 
@@ -16,17 +16,29 @@ export function selectTimetableStopIds(userData) {
     return removeDuplicates([...firstStopIds, ...listWidgetStopIds(userData)]);
 }
 
-/** `fetchedAt` is the last successful request and `requestedAt` the last attempt, if any. */
-export function isTimetableDue({ fetchedAt = 0, requestedAt = 0 }, nowMs) {
-    return nowMs - fetchedAt >= REQUEST_INTERVAL_MS && nowMs - requestedAt >= RETRY_INTERVAL_MS;
+/** `timetable` is the cached one, and `retryAt` a result of getRetryTime. Both can be undefined. */
+export function isTimetableDue(timetable, retryAt, nowMs) {
+    return nowMs - (timetable?.fetchedAt ?? 0) >= REQUEST_INTERVAL_MS && nowMs >= (retryAt ?? 0);
+}
+
+/** Returns the earliest next request. Only a network failure shortens the interval. */
+export function getRetryTime(requestedAt, errorCode) {
+    return requestedAt + (errorCode === 'network' ? RETRY_INTERVAL_MS : REQUEST_INTERVAL_MS);
 }
 
 /**
- * Returns the start of a timetable request. At a hub the row limit covers only a few hours, so the
- * start is postponed until the rows, at the rate of `board`, include the next morning.
+ * Returns the start of a timetable request: the end of `board`. At a hub the row limit covers only
+ * a few hours, so the start is postponed until the rows, at the board's rate, include the morning.
  */
-export function getTimetableStart(board, nowMs) {
+export function getTimetableStart(board) {
+    const boardEndMs = getBoardEnd(board);
     const coveredMs = (MAX_TIMETABLE_ROW_COUNT / board.departures.length) * BOARD_DURATION_MS;
-    const morningEndMs = getNextBerlinHour(MORNING_END_HOUR, nowMs);
-    return Math.max(nowMs, floorToMinute(morningEndMs - Math.max(coveredMs, MORNING_DURATION_MS)));
+    const { startMs, endMs } = getNextMorning(boardEndMs);
+    return Math.max(boardEndMs, Math.min(floorToMinute(endMs - coveredMs), startMs));
+}
+
+/** Returns the first period from 06:00 to 10:00 Berlin time that ends after `afterMs`. */
+export function getNextMorning(afterMs) {
+    const endMs = getNextBerlinHour(MORNING_END_HOUR, afterMs);
+    return { startMs: endMs - MORNING_DURATION_MS, endMs };
 }

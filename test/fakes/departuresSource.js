@@ -40,6 +40,7 @@ export function createFakeSource() {
         feedAgeMs: 0,
         failure: null,
         tripFailure: null,
+        timetableFailure: null,
         failuresByStopId: {},
         boardRequests: [],
         timetableRequests: [],
@@ -51,7 +52,8 @@ export function createFakeSource() {
             const fields = { Departure: maxRowCount ? source.timetableRows : source.rows };
             const body = await requestBody(
                 fields,
-                source.failuresByStopId[stopId] ?? source.failure,
+                (maxRowCount ? source.timetableFailure : source.failuresByStopId[stopId]) ??
+                    source.failure,
             );
             return parseBoard(body, { stopId, fromMs, fetchedAt });
         },

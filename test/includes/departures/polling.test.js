@@ -173,3 +173,22 @@ test('resumes paused polling after a pull', async () => {
 
     expect(countRequests(OSTKREUZ)).toBe(3);
 });
+
+test('refreshes a failed off-screen pin when the network returns', async () => {
+    source.failure = 'offline';
+    await startWithPins([OSTKREUZ], []);
+
+    services.device.emitConnectivity(false);
+    services.device.emitConnectivity(true);
+
+    expect(countRequests(OSTKREUZ)).toBe(2);
+});
+
+test('starts the backoff while another request of the refresh is pending', async () => {
+    source.failuresByStopId = { [OSTKREUZ]: 'serverError', [ALEXANDERPLATZ]: 'noResponse' };
+    await startWithPins([OSTKREUZ, ALEXANDERPLATZ]);
+
+    await advanceSeconds(9);
+
+    expect(countRequests(OSTKREUZ)).toBe(1);
+});

@@ -78,3 +78,14 @@ test('a background launch that cannot read the storage leaves the widgets unchan
     await expect(runToCompletion(refreshInBackground(services))).resolves.toBe(false);
     expect(services.widgets.writeCount).toBe(0);
 });
+
+test('the background task does not request an unknown stop again', async () => {
+    const services = createFakeServices();
+    services.departuresSource.failure = 'unknownStop';
+    pinStops([OSTKREUZ]);
+
+    await runToCompletion(refreshInBackground(services));
+    await runToCompletion(refreshInBackground(services));
+
+    expect(services.departuresSource.boardRequests).toEqual([OSTKREUZ]);
+});

@@ -72,3 +72,10 @@ test("fills the editor's stopId parameter", () => {
 
     expect(mockNative.setEnum).toHaveBeenCalledWith('stopId', [{ name: 'A', value: 'a' }]);
 });
+
+test('does not write unchanged editor options again', () => {
+    widgets.setStopOptions([{ name: 'B', value: 'b' }]);
+    widgets.setStopOptions([{ name: 'B', value: 'b' }]);
+
+    expect(mockNative.setEnum).toHaveBeenCalledTimes(1);
+});

@@ -70,3 +70,31 @@ test.each([
         expect(services.departuresSource.timetableRequests).toHaveLength(expectedCount);
     },
 );
+
+test('starts the timetable where the board ends', async () => {
+    pinStops([ALEXANDERPLATZ]);
+    const getDepartures = jest.spyOn(services.departuresSource, 'getDepartures');
+
+    await refreshBoard(services);
+
+    expect(getDepartures).toHaveBeenLastCalledWith(ALEXANDERPLATZ, getInstant('13:30'), 1439, {
+        maxRowCount: 1000,
+    });
+});
+
+test.each([
+    ['offline', 2],
+    ['quotaExceeded', 1],
+])(
+    '20 minutes after the failure %s, has requested the timetable %i time(s)',
+    async (failure, expectedCount) => {
+        pinStops([ALEXANDERPLATZ]);
+        services.departuresSource.timetableFailure = failure;
+        await refreshBoard(services);
+        jest.setSystemTime(getInstant('12:20'));
+
+        await refreshBoard(services);
+
+        expect(services.departuresSource.timetableRequests).toHaveLength(expectedCount);
+    },
+);

@@ -142,3 +142,9 @@ test('contains no null, which the shared storage rejects', async () => {
         'null',
     );
 });
+
+test("removes each departed row on time in a busy stop's next morning", async () => {
+    await writeTimeline([buildRow()], buildRows(450, { intervalMin: 3 }));
+
+    expect(listRows('07:18:30', '2027-01-08')[0]).toBe('U8 07:20 planned');
+});
