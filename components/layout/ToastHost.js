@@ -47,7 +47,15 @@ function ToastMessage({ text, action }) {
             <AppText color="inverseOnSurface" style={styles.text}>
                 {text}
             </AppText>
-            {action && <ActionButton variant="inverse" label={action.label} onPress={runAction} />}
+            {/* Not cancelable: the toast's swipe gesture would take over after a 2-point move. */}
+            {action && (
+                <ActionButton
+                    cancelable={false}
+                    variant="inverse"
+                    label={action.label}
+                    onPress={runAction}
+                />
+            )}
         </View>
     );
 }

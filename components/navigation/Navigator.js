@@ -55,8 +55,9 @@ export default function Navigator() {
 
     const buildOptions = (titleKey) => ({ title: translate(titleKey) });
     const buildSheetOptions = ({ navigation }) => ({
-        presentation: 'formSheet',
-        sheetGrabberVisible: true,
+        // On an iPhone this is the same sheet as 'formSheet', in which react-native-screens sizes a
+        // ScrollView without subtracting the header, so that its end is off screen.
+        presentation: 'modal',
         headerLeft: () => null,
         headerRight: () => (
             <ActionButton

@@ -19,7 +19,7 @@ import SwipeableStopCard from './SwipeableStopCard.js';
 const INITIAL_VISIBLE_INDEXES = [0, 1, 2];
 // Cards that only scroll past cause no request.
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 15, minimumViewTime: 200 };
-// Just above Pressable's 500 ms, so that the drag does not compete with scrolling or swiping.
+// After a card's long press, so that the drag does not compete with scrolling or swiping.
 const DRAG_ACTIVATION_MS = 520;
 
 function renderCard({ item }) {

@@ -18,18 +18,20 @@ import InlineStatus from '../layout/InlineStatus.js';
 import StopCardHeader from './StopCardHeader.js';
 
 const ROW_COUNT = 3;
+// Well before PinList's pan gesture activates and cancels the press.
+const LONG_PRESS_MS = 400;
 
 export default function StopCard({ pin, onPress, onDelete }) {
     const translate = useTranslator();
     const nowMs = useNow();
-    const startDrag = useReorderableDrag();
+    const dragHandlers = { onLongPress: useReorderableDrag(), delayLongPress: LONG_PRESS_MS };
     const { stopId } = pin;
     const { board, errorCode } = useBoard(stopId);
 
     if (findStop(stopId) === null) {
         return (
             <Card>
-                <StopCardHeader pin={pin} onDelete={onDelete} onLongPress={startDrag} />
+                <StopCardHeader pin={pin} onDelete={onDelete} {...dragHandlers} />
                 <InlineStatus
                     text={translate('stops.notInCatalogue')}
                     action={{ label: translate('common.delete'), onPress: onDelete }}
@@ -41,7 +43,7 @@ export default function StopCard({ pin, onPress, onDelete }) {
     const departures = board
         ? selectDepartures(board, { filters: pin, limit: ROW_COUNT }, nowMs)
         : [];
-    const pressHandlers = { onPress, onLongPress: startDrag };
+    const pressHandlers = { onPress, ...dragHandlers };
     return (
         <Pressable accessible={false} {...pressHandlers}>
             <Card>

@@ -31,7 +31,7 @@ function SwipeableStopCard({ pin }) {
     const renderDeleteButton = () => (
         <TouchTarget
             aria-hidden
-            style={[styles.deleteButton, { backgroundColor: colors.errorContainer }]}
+            style={[styles.deleteButton, isSwiped && { backgroundColor: colors.errorContainer }]}
             onPress={handleDelete}
         >
             <AppIcon name="trash-can-outline" size={26} color="error" />
@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
         marginRight: SCREEN_MARGIN,
         paddingHorizontal: 12,
         borderRadius: CARD_RADIUS,
+        borderCurve: 'continuous',
     },
 });
