@@ -1,4 +1,5 @@
 import { getStationNumber } from '../stops/catalogue.js';
+import { yieldToEventLoop } from '../tasks.js';
 import { formatBerlinDate, formatClockTime, MINUTE_MS } from '../time.js';
 import { createClient } from './client.js';
 import { parseBoard } from './parseBoard.js';
@@ -32,6 +33,10 @@ export function createVbbSource({ baseUrl, accessId }) {
                 maxJourneys: maxRowCount,
                 products: PRODUCT_MASK,
             });
+            if (maxRowCount !== undefined) {
+                // Parsing the JSON of a day's timetable is a long task already.
+                await yieldToEventLoop();
+            }
             return parseBoard(body, { stopId, fromMs, fetchedAt });
         },
 

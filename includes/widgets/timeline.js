@@ -25,15 +25,28 @@ function buildSharedProps(userData, translate) {
     };
 }
 
-/** Drops every second entry between the countdown and the last entry until the timeline fits. */
-function limitTimelineSize(entries) {
-    const totalLength = entries.reduce((total, { contentLength }) => total + contentLength, 0);
-    const keptEntries = entries.filter(
-        (_, index) => index < COUNTDOWN_ENTRY_COUNT || (entries.length - 1 - index) % 2 === 0,
+/** Keeps the countdown, and `keptCount` evenly spaced later entries that include the last one. */
+function thinEntries(entries, keptCount) {
+    const laterEntries = entries.slice(COUNTDOWN_ENTRY_COUNT);
+    const keptEntries = Array.from(
+        { length: keptCount },
+        (_, index) => laterEntries[Math.ceil(((index + 1) * laterEntries.length) / keptCount) - 1],
     );
-    return totalLength <= MAX_CONTENT_LENGTH || keptEntries.length === entries.length
-        ? entries
-        : limitTimelineSize(keptEntries);
+    return [...entries.slice(0, COUNTDOWN_ENTRY_COUNT), ...keptEntries];
+}
+
+function getContentLength(entries) {
+    return entries.reduce((total, { contentLength }) => total + contentLength, 0);
+}
+
+function limitTimelineSize(entries) {
+    let keptEntries = entries;
+    let keptCount = entries.length - COUNTDOWN_ENTRY_COUNT;
+    while (getContentLength(keptEntries) > MAX_CONTENT_LENGTH && keptCount > 1) {
+        keptCount -= 1;
+        keptEntries = thinEntries(entries, keptCount);
+    }
+    return keptEntries;
 }
 
 /**
