@@ -122,12 +122,12 @@ describe('the preview', () => {
 
     test('shows the delay and cancellation of a followed trip in the Dynamic Island', async () => {
         await getButton(/^U Kottbusser Tor/).click();
-        await getButton(/ to .*, [4-9] minutes,/).click();
+        await getButton(/ to .*, [4-9] minutes, on time/).click();
         await getButton('Follow live').click();
         const island = page.locator('.expanded');
 
         await getButton('Raise delay').click();
-        await island.getByText(/[4-9] minutes late/).waitFor();
+        await island.getByText(/[45] minutes late/).waitFor();
         await getButton('Cancel trip').click();
         await island.getByText('Cancelled').waitFor();
 

@@ -175,3 +175,21 @@ test('states the age of a stale prediction', async () => {
 
     expect(services.notifications.shown[0].body).toMatch(/ \(updated 11:50\)$/);
 });
+
+test('does not fire for a row that was fetched more than 3 minutes ago', async () => {
+    await reportChanges({ line: 'U2', rtTime: '12:15' });
+    jest.setSystemTime(getInstant('12:04'));
+    await armAlert(services, getSnapshot());
+
+    await syncAlerts(services);
+
+    expect(listTitles()).toEqual([]);
+});
+
+test('waits for a pending response before it expires', async () => {
+    jest.setSystemTime(getInstant('12:16'));
+
+    await Promise.all([reportChanges({ rtTime: '12:25' }), syncAlerts(services)]);
+
+    expect(listTitles()).toEqual(['U8 to Wittenau: 20 minutes late']);
+});
