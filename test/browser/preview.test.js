@@ -122,7 +122,7 @@ describe('the preview', () => {
 
     test('shows the delay and cancellation of a followed trip in the Dynamic Island', async () => {
         await getButton(/^U Kottbusser Tor/).click();
-        await getButton(/ to .*, [4-9] minutes, on time/).click();
+        await getButton(/ to .*, \d+ minutes, on time/).click();
         await getButton('Follow live').click();
         const island = page.locator('.expanded');
 
